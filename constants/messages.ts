@@ -6,6 +6,7 @@ export const MESSAGES = {
   connecting: 'Connecting…',
   roomOffline: 'Room offline',
   notOnHomeWifi: 'Not on home Wi-Fi',
+  upnpOffTitle: 'UPnP is off',
   upnpOff: 'Turn on UPnP in the Sonos app',
   starting: 'Starting…',
   startFailed: 'Couldn’t start that',
@@ -27,6 +28,16 @@ export const MESSAGES = {
   addressSilent: 'Nothing answered at that address',
   addressNotSonos: 'The device at that address isn’t a Sonos speaker',
   addressOtherSystem: 'That speaker belongs to another Sonos system',
+  addressWithoutRooms:
+    'That device lists no rooms. Try another speaker’s address',
   storageReadFailed: 'Couldn’t read your saved settings',
   storageWriteFailed: 'Couldn’t save your changes',
 } as const
+
+export function notAnswering(roomName: string): string {
+  return `${roomName} isn’t answering`
+}
+
+export function roomGone(goneName: string, newName: string): string {
+  return `${goneName} is gone. Now controlling ${newName}`
+}

@@ -3,7 +3,7 @@ import type { SpeakerClient } from '@/lib/speakers/SpeakerClient'
 import type { Device, Topology, TopologyRoom } from '@/lib/speakers/types'
 import { findRoom, findSpeaker } from '@/lib/stores/selectors'
 import type { Household } from '@/lib/stores/state'
-import type { KnownAddress } from './household'
+import { listedSpeakers, type KnownAddress } from './household'
 
 /** From about 20 speakers, a household can refuse to give its topology. It is then pieced together. */
 export function refusesTopology(error: unknown): boolean {

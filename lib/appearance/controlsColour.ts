@@ -1,0 +1,44 @@
+import { contrast, luminance } from 'colorizr'
+import { BACKGROUNDS, CONTROLS, type Appearance } from './palettes'
+
+export const WHITE = '#FFFFFF'
+export const BLACK = '#000000'
+export const NEAR_BLACK = '#111315'
+export const DARK_WALLPAPER = '#141820'
+export const LIGHT_WALLPAPER = '#F4F1EA'
+
+const LIGHT_ABOVE = 0.5
+const WALLPAPER_RULES_FROM = 60
+const HARD_TO_READ_BELOW = 3
+
+/** White or near-black, whichever contrasts better with `colour`. */
+export function inkOn(colour: string): string {
+  return contrast(WHITE, colour) >= contrast(NEAR_BLACK, colour)
+    ? WHITE
+    : NEAR_BLACK
+}
+
+export function assumesWallpaper({ transparency }: Appearance): boolean {
+  return transparency >= WALLPAPER_RULES_FROM
+}
+
+export function controlsColour(appearance: Appearance): string {
+  if (appearance.controls !== 'auto')
+    return CONTROLS[appearance.controls].colour
+  return luminance(assumedBackdrop(appearance)) > LIGHT_ABOVE
+    ? NEAR_BLACK
+    : WHITE
+}
+
+export function isHardToRead(appearance: Appearance): boolean {
+  return (
+    contrast(controlsColour(appearance), assumedBackdrop(appearance)) <
+    HARD_TO_READ_BELOW
+  )
+}
+
+function assumedBackdrop(appearance: Appearance): string {
+  return assumesWallpaper(appearance)
+    ? DARK_WALLPAPER
+    : BACKGROUNDS[appearance.background].from
+}
