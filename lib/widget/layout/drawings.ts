@@ -1,23 +1,10 @@
-import {
-  mdiAlertCircleOutline,
-  mdiChevronDown,
-  mdiMagnify,
-  mdiMinus,
-  mdiPause,
-  mdiPlay,
-  mdiPlus,
-  mdiRefresh,
-  mdiSkipNext,
-  mdiSkipPrevious,
-  mdiSpeaker,
-  mdiStarPlusOutline,
-  mdiStop,
-  mdiVolumeHigh,
-  mdiVolumeOff,
-} from '@mdi/js'
+/** A Material Community icon, by name. The app draws it from the font, and the plugin from its path. */
+export interface Icon {
+  icon: (typeof ICONS)[keyof typeof ICONS]['icon']
+}
 
 /** Shapes in one colour, on a square canvas. */
-export interface Glyph {
+export interface Figure {
   canvas: number
   shapes: { path: string; opacity?: number; hollow?: boolean }[]
 }
@@ -30,8 +17,6 @@ export interface Ramp {
   opacities: number[]
 }
 
-const icon = (path: string): Glyph => ({ canvas: 24, shapes: [{ path }] })
-
 const circlePath = (x: number, y: number, r: number): string =>
   `M${x - r},${y}a${r},${r} 0 1,0 ${2 * r},0a${r},${r} 0 1,0 ${-2 * r},0Z`
 
@@ -40,7 +25,7 @@ const ring = (
   inner: number,
   x = 24,
   y = 24,
-): Glyph['shapes'][number] => ({
+): Figure['shapes'][number] => ({
   path: circlePath(x, y, outer) + circlePath(x, y, inner),
   hollow: true,
 })
@@ -60,22 +45,25 @@ export const EQUALIZER = {
 
 export const SPIN_TURN_MS = 700
 
-export const GLYPHS = {
-  speaker: icon(mdiSpeaker),
-  chevron: icon(mdiChevronDown),
-  previous: icon(mdiSkipPrevious),
-  next: icon(mdiSkipNext),
-  play: icon(mdiPlay),
-  pause: icon(mdiPause),
-  stop: icon(mdiStop),
-  retry: icon(mdiRefresh),
-  search: icon(mdiMagnify),
-  volume: icon(mdiVolumeHigh),
-  muted: icon(mdiVolumeOff),
-  minus: icon(mdiMinus),
-  plus: icon(mdiPlus),
-  pin: icon(mdiStarPlusOutline),
-  alert: icon(mdiAlertCircleOutline),
+const ICONS = {
+  speaker: { icon: 'speaker' },
+  chevron: { icon: 'chevron-down' },
+  previous: { icon: 'skip-previous' },
+  next: { icon: 'skip-next' },
+  play: { icon: 'play' },
+  pause: { icon: 'pause' },
+  stop: { icon: 'stop' },
+  retry: { icon: 'refresh' },
+  search: { icon: 'magnify' },
+  volume: { icon: 'volume-high' },
+  muted: { icon: 'volume-off' },
+  minus: { icon: 'minus' },
+  plus: { icon: 'plus' },
+  pin: { icon: 'star-plus-outline' },
+  alert: { icon: 'alert-circle-outline' },
+} as const
+
+export const FIGURES = {
   still: {
     canvas: EQUALIZER.canvas,
     shapes: EQUALIZER.bars.map(({ x }) => ({
@@ -113,7 +101,7 @@ export const GLYPHS = {
       },
     ],
   },
-} satisfies Record<string, Glyph>
+} satisfies Record<string, Figure>
 
 export const RAMPS = {
   diagonal: { from: [0.3, 0], to: [0.7, 1], opacities: [0, 1] },
@@ -125,10 +113,11 @@ export const RAMPS = {
   downward: { from: [0, 0], to: [0, 1], opacities: [0, 0.04, 0.28, 0.74, 1] },
 } satisfies Record<string, Ramp>
 
-export type GlyphName = keyof typeof GLYPHS
+export type GlyphName = keyof typeof ICONS | keyof typeof FIGURES
 export type DrawingName = GlyphName | keyof typeof RAMPS
 
-export const DRAWINGS: Record<DrawingName, Glyph | Ramp> = {
-  ...GLYPHS,
+export const DRAWINGS: Record<DrawingName, Icon | Figure | Ramp> = {
+  ...ICONS,
+  ...FIGURES,
   ...RAMPS,
 }
