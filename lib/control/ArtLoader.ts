@@ -77,6 +77,7 @@ export class ArtLoader {
     const running = this.downloads.get(artUrl)
     if (running) return running
 
+    const at = Date.now()
     const download = this.fetchIntoCache(artUrl).catch(() => null)
     this.downloads.set(artUrl, download)
     const uri = await download
@@ -87,7 +88,7 @@ export class ArtLoader {
       const waitMs = failure
         ? Math.min(MAX_RETRY_MS, failure.waitMs * 2)
         : FIRST_RETRY_MS
-      this.failures.set(artUrl, { at: Date.now(), waitMs })
+      this.failures.set(artUrl, { at, waitMs })
     }
     return uri
   }

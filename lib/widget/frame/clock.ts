@@ -41,7 +41,7 @@ export function timelineParts(scene: Scene, now: number): Frame {
   }
 }
 
-/** One patch for each moment up to `until` at which the clock shows a new second. */
+/** One patch for the present second, and for each new one up to `until`. */
 export function ticksOf(
   snapshot: WidgetSnapshot,
   now: number,
@@ -55,7 +55,7 @@ export function ticksOf(
 
   const ticks: WidgetSchedule['ticks'] = []
   const last = durationSec ?? Infinity
-  for (let second = Math.floor(position) + 1; second <= last; second++) {
+  for (let second = Math.floor(position); second <= last; second++) {
     const at = Math.ceil(fetchedAt + (second - positionSec) * 1000)
     if (at >= until) break
     ticks.push({ at, patch: clockShowing(second, durationSec) })
