@@ -18,6 +18,13 @@ export const MESSAGES = {
   pinsFull: 'Remove one to add another (max 5)',
   alreadyPinned: 'Already pinned',
   noFavorites: 'No favorites saved on your speakers',
+  libraryFailed: 'Couldn’t load your favorites',
+  hardOnBackground: 'These controls are hard to read on this background',
+  hardOnWallpaper: 'These controls are hard to read on a dark wallpaper',
+  onlyOtherSystem: 'Only another Sonos system answered',
+  cannotPlaceWidget:
+    'This launcher adds widgets only by a long press on the home screen',
+  crashed: 'Something went wrong',
   shortcut: 'Only the Sonos app can open this shortcut',
   badLevel: 'Enter a whole number from 0 to 100',
   addressEmpty: 'Enter a speaker’s address, such as 192.168.1.20',

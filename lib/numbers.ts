@@ -6,3 +6,8 @@ export function clamp(value: number, min: number, max: number): number {
 export function range(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index)
 }
+
+/** "1 room", "2 rooms". */
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`
+}

@@ -1,8 +1,21 @@
+import type { Destination } from '@/lib/widget/frame/types'
 import type { WidgetHostPort } from '@/lib/widget/host'
+import type { WidgetSize } from '@/lib/widget/layout/variants'
 
 /** What the app needs from the device. An entry point hands these in. */
 export interface Ports extends ControlPorts {
   widgetHost: WidgetHostPort
+  launcher: LauncherPort
+}
+
+/** How the user moves between the home screen and the app. */
+export interface LauncherPort {
+  /** Reports each widget tap that opens the app, beginning with the one that launched it. */
+  onOpen(listener: (destination: Destination) => void): () => void
+  /** Puts the app away, so that the home screen shows again. */
+  returnTo(): void
+  /** Asks the launcher to place a widget. False where it cannot. */
+  requestPin(size: WidgetSize): Promise<boolean>
 }
 
 export interface ControlPorts {

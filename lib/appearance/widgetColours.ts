@@ -31,6 +31,7 @@ const FADED_FROM = 0.3
 /** Plates grow with the fade, and never turn a hard choice into another look. */
 const MAX_PLATE_PER_FADE = 1.5
 const MAX_PLATE = 0.6
+const CHIP_WASH = 0.22
 const EDGE_BELOW = 2
 const GREY = '#9BA1A6'
 
@@ -122,7 +123,7 @@ function plateColours(ink: string, fill: Fill): WidgetColours['plates'] {
     text: plate(upper, textContrast),
     pill: plate(lower, textContrast, PILL_WASH),
     // The veil is open at the top right, where these can lie on the bare cover.
-    chip: plate(clear, textContrast, PILL_WASH),
+    chip: plate(clear, textContrast, CHIP_WASH),
     button: plate(clear, ICON_CONTRAST + fade * (textContrast - ICON_CONTRAST)),
   }
 }

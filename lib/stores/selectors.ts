@@ -34,3 +34,11 @@ export function groupLabel(household: Household | null, room: Room): string {
   const others = groupOf(household, room).length - 1
   return others > 0 ? `${room.name} + ${others}` : room.name
 }
+
+/** "Kitchen + Living Room", with the coordinator first. */
+export function groupNames(household: Household | null, room: Room): string {
+  const leader = findRoom(household, room.coordinatorId) ?? room
+  return groupOf(household, leader)
+    .map(({ name }) => name)
+    .join(' + ')
+}

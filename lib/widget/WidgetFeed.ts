@@ -6,15 +6,13 @@ import { framesOf } from './frame/framesOf'
 import type { WidgetHostPort } from './host'
 import { snapshotOf, type WidgetSnapshot } from './snapshot'
 
-export type WidgetScreen = Pick<WidgetHostPort, 'show' | 'schedule'>
-
 /** Feeds one renderer: a full frame when the look changes, and otherwise only the coming ticks. */
 export class WidgetFeed {
   private shown: WidgetSnapshot | null = null
   private scheduled: unknown
 
   constructor(
-    private readonly screen: WidgetScreen,
+    private readonly host: WidgetHostPort,
     private readonly isTicking: (state: AppState) => boolean,
   ) {}
 
@@ -41,7 +39,7 @@ export class WidgetFeed {
       nextPollAt,
       liveUpdates: liveUpdates && snapshot.room !== null,
     }
-    if (looksNew) this.screen.show(framesOf(snapshot, now), schedule)
-    else this.screen.schedule(schedule)
+    if (looksNew) this.host.show(framesOf(snapshot, now), schedule)
+    else this.host.schedule(schedule)
   }
 }

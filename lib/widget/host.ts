@@ -1,6 +1,5 @@
 import type { RoomCommand } from '@/lib/control/Controller'
 import type { Frame } from './frame/types'
-import type { WidgetSize } from './layout/variants'
 
 export interface WidgetFrames {
   frame: Frame
@@ -35,6 +34,4 @@ export interface WidgetHostPort {
   show(frames: WidgetFrames, schedule: WidgetSchedule): void
   /** Replaces the schedule of the frame on show. */
   schedule(schedule: WidgetSchedule): void
-  /** Asks the launcher to place a widget. False where it cannot. */
-  requestPin(size: WidgetSize): Promise<boolean>
 }

@@ -8,6 +8,11 @@ import { chipText, wordingOf } from './wording'
 const OPEN_HOME: Tap = { open: 'home' }
 const PLAY_LABELS = { play: 'Play', pause: 'Pause', stop: 'Stop' }
 
+export const STILL_EQUALIZER: Frame = {
+  equalizer: { visible: false },
+  equalizer_still: { visible: true },
+}
+
 export function headerParts(scene: Scene): Frame {
   const { room, playback, live, presence } = scene
   const { accent, controls, plates } = scene.colours

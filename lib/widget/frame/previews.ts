@@ -3,7 +3,7 @@ import { transportChange, volumeChange } from '@/lib/control/commands/changes'
 import type { RoomCommand } from '@/lib/control/Controller'
 import type { WidgetFrames } from '../host'
 import type { Scene } from './buttons'
-import { playParts } from './playerParts'
+import { playParts, STILL_EQUALIZER } from './playerParts'
 import type { Frame } from './types'
 import { levelPatch, muteParts } from './volumeParts'
 
@@ -45,8 +45,7 @@ function patchFor(scene: Scene, id: string, command: RoomCommand): Frame {
       )
       return {
         ...playParts({ ...scene, playback: after, pinStart: null }),
-        equalizer: { visible: false },
-        equalizer_still: { visible: true },
+        ...STILL_EQUALIZER,
       }
     }
     case 'next':

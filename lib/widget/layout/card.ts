@@ -1,9 +1,20 @@
 import { headerRow, mainRow, timelineRow } from './playerRows'
 import { METRICS } from './metrics'
-import { column, drawing, FILL, row, square, stack, type Part } from './parts'
+import {
+  column,
+  drawing,
+  FILL,
+  square,
+  stack,
+  type Box,
+  type Part,
+} from './parts'
 import { pinsRow } from './pinsRow'
 import type { Variant } from './variants'
 import { volumeRow } from './volumeRow'
+
+/** Where a ramp meets its solid part, rounding to pixels would leave a bright seam. */
+const OVERLAP = 1
 
 /** The widget's one layout. The launcher's XML and the app's preview are both made from it. */
 export function cardLayout({
@@ -36,27 +47,44 @@ function fill(upper: number, lower: number, openWidth: number): Part {
     { id: 'fill', ...FILL, radius: 0 },
     drawing('diagonal', { id: 'fill_ramp', ...FILL }),
     { kind: 'picture', id: 'cover', ...FILL, pixels: 512 },
-    // Faded as one, so that the two ramps are no stronger where they overlap.
-    stack(
-      { id: 'veil', ...FILL },
-      row(
-        FILL,
-        stack({ id: 'veil_left', weight: 1, height: 'fill', radius: 0 }),
-        drawing('rightward', {
-          id: 'veil_right',
-          width: openWidth,
-          height: 'fill',
-        }),
-      ),
-      column(
-        FILL,
-        drawing('downward', { id: 'veil_upper', width: 'fill', weight: upper }),
-        stack({ id: 'veil_lower', width: 'fill', weight: lower, radius: 0 }),
-      ),
-    ),
+    veil(upper, lower, openWidth),
     stack(
       { ...FILL, align: 'topEnd' },
       drawing('record', { id: 'placeholder', ...square(upper + 22) }),
+    ),
+  )
+}
+
+/** Faded as one, so that the two ramps are no stronger where they cross. */
+function veil(upper: number, lower: number, openWidth: number): Part {
+  const band = (id: string | undefined, weight: number): Box => ({
+    id,
+    width: 'fill',
+    weight,
+  })
+  return stack(
+    { id: 'veil', ...FILL },
+    stack(
+      { ...FILL, padding: { right: openWidth - OVERLAP } },
+      stack({ id: 'veil_left', ...FILL, radius: 0 }),
+    ),
+    stack(
+      { ...FILL, align: 'topEnd' },
+      drawing('rightward', {
+        id: 'veil_right',
+        width: openWidth,
+        height: 'fill',
+      }),
+    ),
+    column(
+      FILL,
+      drawing('downward', band('veil_upper', upper)),
+      stack(band(undefined, lower)),
+    ),
+    column(
+      FILL,
+      stack(band(undefined, upper - OVERLAP)),
+      stack({ ...band('veil_lower', lower + OVERLAP), radius: 0 }),
     ),
   )
 }

@@ -79,7 +79,7 @@ export function sides(dp: number): Edges {
 }
 
 export function lineHeight({ size }: Text): number {
-  return Math.ceil(size * 1.3)
+  return 2 * Math.round(size * 0.64)
 }
 
 export function row(options: Options<Group>, ...parts: Part[]): Group {

@@ -111,7 +111,7 @@ function playButton({ play }: Metrics): Part {
     )
   return tile(
     'play',
-    { padding: sides(3) },
+    { width: play + 6 },
     face('play_round', play / 2),
     face('play_square', Math.round(play * 0.36)),
     drawing('play', { id: 'play_icon', ...square(Math.round(play * 0.56)) }),
