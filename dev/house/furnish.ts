@@ -60,7 +60,10 @@ export function furnishPlainHouse(
 }
 
 function playEverything({ deck }: DemoSpeaker): void {
-  deck.queue = Object.values(ALBUMS).flat()
+  const tracks = Object.values(ALBUMS).flat()
+  // One track in, so that Previous has somewhere to go.
+  deck.queue = [...tracks.slice(-1), ...tracks.slice(0, -1)]
+  deck.seekTrack(1)
   deck.playMode = 'REPEAT_ALL'
   deck.play()
   deck.seekTime(30)
