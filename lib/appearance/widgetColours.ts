@@ -31,6 +31,8 @@ const FADED_FROM = 0.3
 /** Plates grow with the fade, and never turn a hard choice into another look. */
 const MAX_PLATE_PER_FADE = 1.5
 const MAX_PLATE = 0.6
+const PLAIN_PILLS_FROM = 0.2
+const MIN_PLAIN_PILL = 0.38
 const CHIP_WASH = 0.22
 const EDGE_BELOW = 2
 const GREY = '#9BA1A6'
@@ -112,11 +114,14 @@ function plateColours(ink: string, fill: Fill): WidgetColours['plates'] {
     (TEXT_CONTRAST - FADED_TEXT_CONTRAST) * Math.min(1, fade / FADED_FROM)
 
   const plate = (backdrop: string, target: number, washAlpha = 0): string => {
-    const wash = { colour: ink, alpha: washAlpha * fill.alpha }
+    // A wash and a plate would cancel out, so a pill has one or the other.
+    const isPlainPill = washAlpha > 0 && fade >= PLAIN_PILLS_FROM
+    const wash = { colour: ink, alpha: isPlainPill ? 0 : washAlpha }
     const needed = leastAlpha(ink, target, (alpha) =>
       over(wash, over({ colour, alpha }, backdrop)),
     )
-    const alpha = suits ? needed : Math.min(needed, growth)
+    const wanted = isPlainPill ? Math.max(needed, MIN_PLAIN_PILL) : needed
+    const alpha = suits ? wanted : Math.min(wanted, growth)
     return tintOf(flattened(wash, { colour, alpha }))
   }
   return {

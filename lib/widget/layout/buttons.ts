@@ -50,4 +50,4 @@ export function labelledPill(
 }
 
 /** Rings an accent button, so that it shows on a background of its own colour. */
-export const EDGE = 1.5
+export const EDGE = 2
