@@ -54,6 +54,8 @@ export type SsdpPort = (
 
 export interface Network {
   onWifi: boolean
+  /** Changes when the phone joins another network, even one that looks the same. */
+  connectionId: string | null
   /** Null without the permission to read it. */
   name: string | null
   /** Such as 192.168.1.0/24. */

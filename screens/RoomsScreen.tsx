@@ -30,7 +30,7 @@ export default function RoomsScreen({
     })
     // Left by the Home button, it must not greet whoever opens the app next.
     const leaving = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') navigation.popToTop()
+      if (appState === 'background') navigation.goBack()
     })
     return () => {
       stopListening()

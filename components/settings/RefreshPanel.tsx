@@ -17,7 +17,7 @@ export default function RefreshPanel(): ReactNode {
       />
       <Words kind="detail">
         {isOn
-          ? 'At home with the screen unlocked, the clock steps every second and the speakers are read every 10 seconds. Android shows a quiet notification for this. At other times nothing runs.'
+          ? 'At home with the screen unlocked, the clock steps every second and the speakers are read every 10 seconds. Android may show a quiet notification for this. At other times nothing runs.'
           : 'The widget refreshes when you tap it or open Tunesill. Its buttons still work, and it shows no running clock.'}
       </Words>
     </Panel>

@@ -40,6 +40,7 @@ export class StandInLauncher implements WidgetHostPort, LauncherPort {
     const wake = (): void => this.sendIfVisible({ type: 'wake' })
     document.addEventListener('visibilitychange', wake)
     wifi.subscribe(wake)
+    wake()
   }
 
   show(frames: WidgetFrames, schedule: WidgetSchedule): void {

@@ -3,10 +3,16 @@ import type { Network, WifiPort } from '@/lib/ports'
 
 export const HOME_WIFI: Network = {
   onWifi: true,
+  connectionId: 'home',
   name: 'Demo House',
   subnet: '127.0.0.0/24',
 }
-export const NO_WIFI: Network = { onWifi: false, name: null, subnet: null }
+export const NO_WIFI: Network = {
+  onWifi: false,
+  connectionId: null,
+  name: null,
+  subnet: null,
+}
 
 /** Wi-Fi that a switch or a test sets. Like a phone's, it keeps its name back until asked. */
 export class SwitchableWifi implements WifiPort {

@@ -9,7 +9,6 @@ import { Persistence } from '@/lib/stores/Persistence'
 import { findRoom } from '@/lib/stores/selectors'
 import { Work } from '@/lib/Work'
 import type { Controller } from './Controller'
-import { sameNetwork } from './homeNetworks'
 import { createPreferences } from './preferences'
 import { reconciling, selecting } from './selection'
 import { SpeakerControl } from './SpeakerControl'
@@ -34,9 +33,8 @@ export function createController(ports: ControlPorts): Controller {
     const { network: before, presence, loaded } = store.getState()
     updateChanged(store, { network })
     const isSame =
-      network.onWifi === before.onWifi &&
-      network.subnet === before.subnet &&
-      sameNetwork(network, before)
+      network.connectionId === before.connectionId &&
+      network.subnet === before.subnet
     if (isSame && loaded) return
 
     speakers.routes.expire()

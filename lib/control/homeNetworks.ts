@@ -6,7 +6,7 @@ type NetworkId = Pick<Network, 'name' | 'subnet'>
 const MAX_HOME_NETWORKS = 12
 
 /** Networks are told apart by name where both can be read, else by subnet. */
-export function sameNetwork(a: NetworkId, b: NetworkId): boolean {
+function sameNetwork(a: NetworkId, b: NetworkId): boolean {
   return a.name !== null && b.name !== null
     ? a.name === b.name
     : a.subnet === b.subnet

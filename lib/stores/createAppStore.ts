@@ -29,7 +29,7 @@ export const INITIAL_STATE: AppState = {
   liveUpdates,
   loaded: false,
   storageProblem: null,
-  network: { onWifi: false, name: null, subnet: null },
+  network: { onWifi: false, connectionId: null, name: null, subnet: null },
 }
 
 export function createAppStore(): AppStore {

@@ -22,7 +22,8 @@ export function connectWidget(
       feed.publish(store.getState())
     })
   }
-  store.subscribe(publishSoon)
+  // Loading is no news to the host, and a frame then would wipe the preview of the tap that woke us.
+  store.subscribe((_state, before) => before.loaded && publishSoon())
 
   async function act(event: WidgetEvent): Promise<void> {
     switch (event.type) {
@@ -32,10 +33,10 @@ export function connectWidget(
       case 'poll':
         return controller.pollIfDue()
       case 'wake':
-        // The host may have lost its frame.
+        // A widget that was just placed may have no frame yet.
         feed.invalidate()
-        publishSoon()
-        return controller.wake()
+        await controller.wake()
+        return publishSoon()
       case 'stopLiveUpdates':
         await controller.ready
         return controller.settings.setLiveUpdates(false)

@@ -4,7 +4,12 @@ import { furnishPlainHouse } from '@/dev/house/furnish'
 import { HOME_WIFI, NO_WIFI } from '@/dev/ports/SwitchableWifi'
 import { pass, settledHome } from '../support/home'
 
-const OTHER_WIFI = { onWifi: true, name: 'Elsewhere', subnet: '127.0.9.0/24' }
+const OTHER_WIFI = {
+  onWifi: true,
+  connectionId: 'other',
+  name: 'Elsewhere',
+  subnet: '127.0.9.0/24',
+}
 const ONE_POLL = 10_500
 const THREE_FAILURES = 45_000
 
@@ -166,7 +171,7 @@ describe('networks', () => {
     friends.room('Room 1').address = room.address
     lan.houses = [friends]
 
-    phone.wifi.join({ ...HOME_WIFI, name: 'Elsewhere' })
+    phone.wifi.join({ ...OTHER_WIFI, subnet: HOME_WIFI.subnet })
     void phone.controller.send(staleTap)
     await pass(20_000)
     expect(commands()).toEqual([])
