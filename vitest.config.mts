@@ -14,6 +14,19 @@ export default defineConfig({
           exclude: ['test/browser/**'],
         },
       },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['test/browser/*.test.ts'],
+          globalSetup: 'test/support/exportPage.ts',
+          testTimeout: 120_000,
+          expect: { poll: { timeout: 15_000 } },
+          // Some acceptance checks have a deadline, so they get the machine to themselves.
+          fileParallelism: false,
+          sequence: { groupOrder: 1 },
+        },
+      },
     ],
   },
 })
