@@ -7,8 +7,6 @@ import {
 import { cardLayout } from '@/lib/widget/layout/card'
 import { flatten } from '@/lib/widget/layout/parts'
 import {
-  MIN_HEIGHT_SHARE,
-  MIN_WIDGET_WIDTH,
   variantsOf,
   WIDGET_SIZES,
   type WidgetSize,
@@ -21,6 +19,15 @@ import { layoutXml } from './layoutXml'
 const DESCRIPTIONS: Record<WidgetSize, string> = {
   medium: 'Now playing, rooms and volume',
   large: 'Now playing, rooms, volume and five favorites',
+}
+
+/**
+ * The least that Android's guidance gives these cells, in dp, with the phone held either way.
+ * A launcher adds a column or a row to a widget that asks for more.
+ */
+const LEAST_SIZES: Record<WidgetSize, { width: number; height: number }> = {
+  medium: { width: 245, height: 115 },
+  large: { width: 245, height: 183 },
 }
 
 export function widgetResources(): Resources {
@@ -47,7 +54,7 @@ export function widgetResources(): Resources {
 function resourcesOf(size: WidgetSize): Resources {
   const name = resourceName(size)
   const variants = variantsOf(size)
-  const { name: title, height, cells } = WIDGET_SIZES[size]
+  const { name: title, cells } = WIDGET_SIZES[size]
   return {
     ...Object.fromEntries(
       variants.map((variant) => [
@@ -66,8 +73,8 @@ function resourcesOf(size: WidgetSize): Resources {
       previewLayout: `@layout/${name}_picker`,
       targetCellWidth: cells[0],
       targetCellHeight: cells[1],
-      minWidth: dp(MIN_WIDGET_WIDTH),
-      minHeight: dp(height * MIN_HEIGHT_SHARE),
+      minWidth: dp(LEAST_SIZES[size].width),
+      minHeight: dp(LEAST_SIZES[size].height),
       resizeMode: 'horizontal|vertical',
       updatePeriodMillis: 0,
       widgetCategory: 'home_screen',
