@@ -12,8 +12,8 @@ import {
 } from './records'
 import type { StoredState } from './state'
 
-/** A change is written at once. Those that follow within this time share one write. */
-const WRITE_GAP_MS = 200
+/** A change is written at once. While a slider is dragged, those within this time share the next write. */
+const DRAG_GAP_MS = 200
 
 /** Keeps the store's stored fields in storage, a record each. */
 export class Persistence {
@@ -78,7 +78,7 @@ export class Persistence {
           ? this.storage.removeItem(storageKey(name))
           : this.storage.setItem(storageKey(name), encodeRecord(value)))
         Object.assign(this.saved, { [name]: value })
-        await sleep(WRITE_GAP_MS)
+        if (name === 'appearance') await sleep(DRAG_GAP_MS)
       }
       this.unwritten.delete(name)
     } catch {

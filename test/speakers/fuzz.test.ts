@@ -7,7 +7,7 @@ import { RequestError } from '@/lib/network/RequestError'
 import { readAnnouncement, SEARCH_MESSAGE } from '@/lib/speakers/upnp/ssdp'
 import { UpnpClient } from '@/lib/speakers/upnp/UpnpClient'
 import { decodeRecord, encodeRecord } from '@/lib/stores/records'
-import { inProcessLan } from '../support/inProcessNetwork'
+import { inProcessLan } from '@/dev/house/inProcessLan'
 
 const SCRAPS = [
   '<',

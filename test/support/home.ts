@@ -2,7 +2,7 @@ import { onTestFinished, vi } from 'vitest'
 import { furnishDemoHouse } from '@/dev/house/furnish'
 import { serveLan } from '@/dev/house/serveLan'
 import { loopbackSsdp, nodeHttp } from '@/dev/ports/nodeNetwork'
-import { inProcessLan } from './inProcessNetwork'
+import { inProcessLan } from '@/dev/house/inProcessLan'
 import { Phone } from './Phone'
 
 /** Lets the fake clock run. */

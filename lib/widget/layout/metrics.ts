@@ -15,6 +15,7 @@ const REGULAR = {
   play: 52,
   skip: 40,
   pill: 30,
+  strip: 20,
   disc: 52,
 }
 
@@ -24,14 +25,15 @@ export const METRICS: Record<Density, Metrics> = {
   regular: REGULAR,
   narrow: { ...REGULAR, title: 17, subtitle: 13, play: 44, skip: 32, disc: 46 },
   compact: {
-    rows: { header: 35, main: 46, timeline: 19, volume: 38, pins: 66 },
+    rows: { header: 35, main: 46, timeline: 20, volume: 37, pins: 66 },
     lines: 1,
     chip: 24,
     title: 14,
     subtitle: 13,
-    play: 40,
+    play: 38,
     skip: 32,
     pill: 26,
-    disc: 40,
+    disc: 36,
+    strip: 16,
   },
 }

@@ -119,8 +119,7 @@ function playButton({ play }: Metrics): Part {
 }
 
 /** The bar and countdown, or in their place one line: the time on air, or a notice. */
-export function timelineRow({ rows }: Metrics): Part {
-  const height = rows.timeline - 2
+export function timelineRow({ rows, strip: height }: Metrics): Part {
   const pill = { height, radius: height / 2, padding: sides(TEXT_INSET) }
   return stack(
     { width: 'fill', weight: rows.timeline, padding: sides(MARGIN) },
