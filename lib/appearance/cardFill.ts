@@ -1,4 +1,4 @@
-import { leastAlpha, over, tintOf } from './blending'
+import { leastAlpha, tintOf } from './blending'
 import { BLACK, inkOn, WHITE } from './controlsColour'
 import { BACKGROUNDS, type BackgroundKey } from './palettes'
 
@@ -22,9 +22,13 @@ export function cardFill(background: BackgroundKey): CardFill {
   const ink = inkOn(from)
   const worstCover = ink === WHITE ? WHITE : BLACK
   const needs = (colour: string, wash: number): number =>
-    leastAlpha(ink, TEXT_CONTRAST, (alpha) =>
-      over({ colour: ink, alpha: wash }, over({ colour, alpha }, worstCover)),
-    )
+    leastAlpha({
+      colour,
+      backdrop: worstCover,
+      ink,
+      contrast: TEXT_CONTRAST,
+      wash,
+    })
   return {
     from,
     to,

@@ -7,15 +7,15 @@ export const NEAR_BLACK = '#111315'
 export const DARK_WALLPAPER = '#141820'
 export const LIGHT_WALLPAPER = '#F4F1EA'
 
+/** Auto's threshold. No palette lies between the two, so both rules agree on them all. */
 const LIGHT_ABOVE = 0.5
+const EQUAL_CONTRAST_AT = 0.193
 const WALLPAPER_RULES_FROM = 60
 const HARD_TO_READ_BELOW = 3
 
 /** White or near-black, whichever contrasts better with `colour`. */
 export function inkOn(colour: string): string {
-  return contrast(WHITE, colour) >= contrast(NEAR_BLACK, colour)
-    ? WHITE
-    : NEAR_BLACK
+  return luminance(colour) < EQUAL_CONTRAST_AT ? WHITE : NEAR_BLACK
 }
 
 export function assumesWallpaper({ transparency }: Appearance): boolean {

@@ -40,7 +40,7 @@ const GREY = '#9BA1A6'
 /** Every colour on the widget, from the user's four choices. */
 export function widgetColours(
   chosen: Appearance,
-  { greyed = false } = {},
+  greyed = false,
 ): WidgetColours {
   const appearance: Appearance = greyed
     ? { ...chosen, background: 'carbon', controls: 'auto' }
@@ -117,9 +117,13 @@ function plateColours(ink: string, fill: Fill): WidgetColours['plates'] {
     // A wash and a plate would cancel out, so a pill has one or the other.
     const isPlainPill = washAlpha > 0 && fade >= PLAIN_PILLS_FROM
     const wash = { colour: ink, alpha: isPlainPill ? 0 : washAlpha }
-    const needed = leastAlpha(ink, target, (alpha) =>
-      over(wash, over({ colour, alpha }, backdrop)),
-    )
+    const needed = leastAlpha({
+      colour,
+      backdrop,
+      ink,
+      contrast: target,
+      wash: wash.alpha,
+    })
     const wanted = isPlainPill ? Math.max(needed, MIN_PLAIN_PILL) : needed
     const alpha = suits ? wanted : Math.min(wanted, growth)
     return tintOf(flattened(wash, { colour, alpha }))
@@ -137,9 +141,12 @@ function accentColours(main: string, fill: Fill): WidgetColours['accent'] {
   const glyph = inkOn(main)
   const { colour } = plateTone(main, fill)
   const { clear } = worstBackdrops(main, fill)
-  const alpha = leastAlpha(main, ICON_CONTRAST, (strength) =>
-    over({ colour, alpha: strength }, clear),
-  )
+  const alpha = leastAlpha({
+    colour,
+    backdrop: clear,
+    ink: main,
+    contrast: ICON_CONTRAST,
+  })
   const wallpaper = luminance(main) > 0.9 ? LIGHT_WALLPAPER : DARK_WALLPAPER
   const card = over({ colour: fill.from, alpha: fill.alpha }, wallpaper)
   const needsEdge = contrast(main, card) < EDGE_BELOW

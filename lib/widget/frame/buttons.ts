@@ -3,8 +3,8 @@ import type { RoomAction } from '@/lib/control/Controller'
 import { takesCommands, type WidgetSnapshot } from '../snapshot'
 import type { Frame, PartState, Tap } from './types'
 
-/** A snapshot with its colours worked out. */
-export type Scene = WidgetSnapshot & { colours: WidgetColours }
+/** A snapshot at one moment, with its colours worked out. */
+export type Scene = WidgetSnapshot & { colours: WidgetColours; now: number }
 
 /** A tap for the room that the scene shows, or null where it cannot be sent. */
 export function tapFor(scene: Scene, action: RoomAction | false): Tap | null {

@@ -15,12 +15,12 @@ export function formatClock(totalSeconds: number): string {
   return `${lead}:${twoDigits(totalSeconds % 60)}`
 }
 
-export function timelineParts(scene: Scene, now: number): Frame {
+export function timelineParts(scene: Scene): Frame {
   const { controls, plates, dimmed } = scene.colours
   const playback = clockedPlayback(scene)
   const isAway = scene.presence === 'away'
   const time = playback
-    ? clockAt(playback, isAway ? playback.fetchedAt : now)
+    ? clockAt(playback, isAway ? playback.fetchedAt : scene.now)
     : {}
   const footnote = wordingOf(scene).footnote ?? time.footnote?.text ?? ''
   return {

@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal'
+import memoizeOne from 'memoize-one'
 import { widgetColours } from '@/lib/appearance/widgetColours'
 import type { WidgetFrames } from '../host'
 import { atRest, type WidgetSnapshot } from '../snapshot'
@@ -11,35 +12,41 @@ import { previewsOf } from './previews'
 import type { Frame } from './types'
 import { volumeParts } from './volumeParts'
 
+/** Most frames keep the last one's look. */
+const coloursFor = memoizeOne(widgetColours)
+
+const LIVE_PARTS = [headerParts, timelineParts]
+const PENDING_PARTS = [mainParts, pinParts]
+
 /** State to frames, as a pure function. One frame serves both sizes and every variant. */
 export function framesOf(snapshot: WidgetSnapshot, now: number): WidgetFrames {
   const greyed = snapshot.presence === 'away'
-  const colours = widgetColours(snapshot.appearance, { greyed })
-  const scene = { ...snapshot, colours }
+  const colours = coloursFor(snapshot.appearance, greyed)
+  const scene = { ...snapshot, colours, now }
 
-  const frame = {
-    ...fillParts(scene),
-    ...volumeParts(scene),
-    ...livelyParts(scene, now),
-  }
-  const rested = Object.entries(
-    livelyParts({ ...atRest(snapshot), colours }, now),
+  const frame = joined(scene, [
+    fillParts,
+    volumeParts,
+    ...LIVE_PARTS,
+    ...PENDING_PARTS,
+  ])
+
+  const isPending =
+    snapshot.pinStart !== null || snapshot.presence === 'retrying'
+  const rested = joined({ ...atRest(snapshot), colours, now }, [
+    ...LIVE_PARTS,
+    ...(isPending ? PENDING_PARTS : []),
+  ])
+  const differing = Object.entries(rested).filter(
+    ([id, part]) => !equal(part, frame[id]),
   )
   return {
     frame,
-    resting: Object.fromEntries(
-      rested.filter(([id, part]) => !equal(part, frame[id])),
-    ),
+    resting: Object.fromEntries(differing),
     previews: previewsOf(scene, frame),
   }
 }
 
-/** The parts that look different once the state is stale. */
-function livelyParts(scene: Scene, now: number): Frame {
-  return {
-    ...headerParts(scene),
-    ...mainParts(scene),
-    ...timelineParts(scene, now),
-    ...pinParts(scene),
-  }
+function joined(scene: Scene, sections: ((scene: Scene) => Frame)[]): Frame {
+  return Object.assign({}, ...sections.map((section) => section(scene)))
 }
