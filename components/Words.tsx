@@ -40,7 +40,13 @@ export default function Words({
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
-      className={clsx(KINDS[kind], TONES[tone], alignment, className)}
+      className={clsx(
+        'min-w-0',
+        KINDS[kind],
+        TONES[tone],
+        alignment,
+        className,
+      )}
       {...props}
     />
   )

@@ -11,6 +11,7 @@ export const MAX_XML_ELEMENTS = 50_000
 export const MAX_SPEAKERS = 256
 export const MAX_LIBRARY_ITEMS = 10_000
 export const MAX_LIBRARY_PAGES = 200
+export const MAX_LIBRARY_CHARACTERS = 24_000_000
 export const MAX_ART_BYTES = 5 * MB
 export const MAX_ART_REDIRECTS = 3
 export const ART_CACHE_BYTES = 30_000_000

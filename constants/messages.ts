@@ -19,8 +19,7 @@ export const MESSAGES = {
   alreadyPinned: 'Already pinned',
   noFavorites: 'No favorites saved on your speakers',
   libraryFailed: 'Couldn’t load your favorites',
-  hardOnBackground: 'These controls are hard to read on this background',
-  hardOnWallpaper: 'These controls are hard to read on a dark wallpaper',
+  hardToRead: 'This may be hard to read',
   onlyOtherSystem: 'Only another Sonos system answered',
   cannotPlaceWidget:
     'This launcher adds widgets only by a long press on the home screen',

@@ -30,5 +30,5 @@
   --text-detail: 0.875rem;
   --text-body: 1rem;
   --text-heading: 1.25rem;
-  --text-title: 1.75rem;
+  --text-title: 28px;
 }

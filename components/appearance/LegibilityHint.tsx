@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { MESSAGES } from '@/constants/messages'
-import { assumesWallpaper, isHardToRead } from '@/lib/appearance/controlsColour'
+import { isHardToRead } from '@/lib/appearance/controlsColour'
 import Springy from '../Springy'
 import { useAppState, useController } from '../TunesillContext'
 import Words from '../Words'
@@ -10,9 +10,7 @@ import Words from '../Words'
 export default function LegibilityHint(): ReactNode {
   const { setAppearance } = useController().settings
   const isShown = useAppState((state) => isHardToRead(state.appearance))
-  const isSeeThrough = useAppState((state) =>
-    assumesWallpaper(state.appearance),
-  )
+
   if (!isShown) return null
   return (
     <View
@@ -20,7 +18,7 @@ export default function LegibilityHint(): ReactNode {
       className="flex-row items-center border-t border-ink/8 pl-5"
     >
       <Words kind="detail" className="flex-1 py-2">
-        {isSeeThrough ? MESSAGES.hardOnWallpaper : MESSAGES.hardOnBackground}
+        {MESSAGES.hardToRead}
       </Words>
       <Springy
         onPress={() => setAppearance({ controls: 'auto' })}

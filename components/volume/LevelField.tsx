@@ -26,12 +26,13 @@ export default function LevelField({
   useEffect(() => () => commitOnLeaving(), [])
 
   return (
-    <View className="flex-1 gap-1">
+    <View className="grow basis-[3rem] gap-1">
       <Field
         label={`Button ${number} level`}
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
+        maxFontSizeMultiplier={1.5}
         value={draft ?? `${level}`}
         invalid={invalid}
         onChangeText={setDraft}

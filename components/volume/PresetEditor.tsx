@@ -43,7 +43,7 @@ export default function PresetEditor(): ReactNode {
 
   return (
     <Panel title="Buttons" aside={stepper}>
-      <View className="mt-1 flex-row gap-1.5">
+      <View className="mt-1 flex-row flex-wrap gap-1.5">
         {presetLevels.slice(0, presetCount).map((level, index) => (
           <LevelField
             key={index}

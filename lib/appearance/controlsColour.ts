@@ -18,10 +18,6 @@ export function inkOn(colour: string): string {
   return luminance(colour) < EQUAL_CONTRAST_AT ? WHITE : NEAR_BLACK
 }
 
-export function assumesWallpaper({ transparency }: Appearance): boolean {
-  return transparency >= WALLPAPER_RULES_FROM
-}
-
 export function controlsColour(appearance: Appearance): string {
   if (appearance.controls !== 'auto')
     return CONTROLS[appearance.controls].colour
@@ -38,7 +34,7 @@ export function isHardToRead(appearance: Appearance): boolean {
 }
 
 function assumedBackdrop(appearance: Appearance): string {
-  return assumesWallpaper(appearance)
+  return appearance.transparency >= WALLPAPER_RULES_FROM
     ? DARK_WALLPAPER
     : BACKGROUNDS[appearance.background].from
 }

@@ -88,6 +88,23 @@ describe('Favorites', () => {
     expect(await visit.button('Pin New Releases').isDisabled()).toBe(true)
   })
 
+  test('are reordered by screen-reader actions', async () => {
+    const visit = await setUpApp({ pins: ['Morning Radio', 'Deep Focus'] })
+    // A browser has no such actions, so this calls the handler that Android would.
+    await visit.button('Reorder Deep Focus, slot 2').evaluate((node) => {
+      let fiber =
+        node[Object.keys(node).find((key) => key.startsWith('__reactFiber'))]
+      while (!fiber.memoizedProps.accessibilityActions) fiber = fiber.return
+      const { accessibilityActions, onAccessibilityAction } =
+        fiber.memoizedProps
+      const { name } = accessibilityActions.find(
+        ({ label }) => label === 'Move up',
+      )
+      onAccessibilityAction({ nativeEvent: { actionName: name } })
+    })
+    await pinsOn(visit).toBe('Deep Focus | Morning Radio')
+  })
+
   test('can be filtered once the list is long, down to its last page', async () => {
     const visit = await setUpApp({
       room: 'Room 1',
@@ -150,10 +167,17 @@ describe('Volume', () => {
     await visit.radio('Volume control', 'Slider').click()
     await visit.slide('Room volume', 0.25, 0.5)
     await volume().toBe(50)
+    await visit.page.waitForTimeout(1000)
+
+    // The slider follows these, and must not send them a second time.
+    const sent = []
+    visit.lan.onArrival = ({ action }) =>
+      action.startsWith('Set') && sent.push(action)
     await visit.button('Volume up', visit.medium).click()
     await volume().toBe(52)
     await visit.button('Volume 15', visit.medium).click()
     await volume().toBe(15)
+    expect(sent).toEqual(['SetRelativeVolume', 'SetVolume'])
   })
 })
 

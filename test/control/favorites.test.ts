@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { MESSAGES } from '@/constants/messages'
 import { furnishPlainHouse } from '@/dev/house/furnish'
+import { elements, envelope } from '@/dev/house/markup'
 import { pass, settledHome } from '../support/home'
 
 const titles = (phone) => phone.state.pins.map(({ title }) => title)
@@ -25,6 +26,15 @@ describe('the list', () => {
     const { phone, room } = await settledHome()
     room.power = 'unplugged'
     expect((await reload(phone)).status).toBe('ready')
+  })
+
+  test('is refused when its pages never end', async () => {
+    const { phone, lan, sent } = await settledHome()
+    const page = elements({ Result: '', NumberReturned: 1, TotalMatches: 9000 })
+    const body = envelope(`<BrowseResponse>${page}</BrowseResponse>`)
+    lan.faults.push({ action: 'Browse', reply: { status: 200, body } })
+    expect((await reload(phone)).status).toBe('failed')
+    expect(sent('Browse')).toHaveLength(400)
   })
 
   test('is refused at its first page when it is past the limit', async () => {

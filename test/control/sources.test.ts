@@ -47,6 +47,21 @@ test.each(
       ['Stop'],
       'elapsed',
     ],
+    [
+      {
+        kind: 'queue',
+        queue: [
+          {
+            uri: 'https://radio.example/live?key=1',
+            title: 'live?key=1',
+            durationSec: 0,
+          },
+        ],
+      },
+      'Radio / Live radio',
+      ['Pause', 'Next track'],
+      'elapsed',
+    ],
     [{ kind: 'tv' }, 'TV / Sound from your TV', [], 'none'],
     [{ kind: 'lineIn' }, 'Turntable / Line-in', ['Stop'], 'elapsed'],
     [{ kind: 'airplay' }, 'AirPlay / From another device', ALL, 'elapsed'],

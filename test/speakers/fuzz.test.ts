@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { furnishDemoHouse } from '@/dev/house/furnish'
 import { HOME_WIFI } from '@/dev/ports/SwitchableWifi'

@@ -1,4 +1,8 @@
-import { MAX_LIBRARY_ITEMS, MAX_LIBRARY_PAGES } from '@/constants/limits'
+import {
+  MAX_LIBRARY_CHARACTERS,
+  MAX_LIBRARY_ITEMS,
+  MAX_LIBRARY_PAGES,
+} from '@/constants/limits'
 import { RequestError } from '@/lib/network/RequestError'
 import type { LibraryItem } from '../types'
 import { readLibraryItems } from './didl'
@@ -17,6 +21,7 @@ export async function browseAll(
   const pages: LibraryItem[][] = []
   let index = 0
   let held = 0
+  let characters = 0
   while (pages.length < MAX_LIBRARY_PAGES) {
     const reply = await read([
       'ContentDirectory',
@@ -32,7 +37,10 @@ export async function browseAll(
     ])
     const total = numberOf(reply, 'TotalMatches')
     const returned = numberOf(reply, 'NumberReturned')
-    const items = readLibraryItems(textOf(reply, 'Result'), kind)
+    const didl = textOf(reply, 'Result')
+    characters += didl.length
+    if (characters > MAX_LIBRARY_CHARACTERS) break
+    const items = readLibraryItems(didl, kind)
     held += items.length
     if (Math.max(total, held) > MAX_LIBRARY_ITEMS) break
     pages.push(items)

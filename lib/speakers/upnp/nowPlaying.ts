@@ -33,7 +33,11 @@ export function readMediaInfo(reply: XmlElement): Media {
 /** `onStation` covers a station whose resolved stream has an ordinary URL. */
 export function readPositionInfo(reply: XmlElement, onStation = false): Track {
   const uri = textOf(reply, 'TrackURI')
-  const source = onStation ? 'radio' : sourceOf(uri)
+  // Zero means unknown.
+  const durationSec = seconds(textOf(reply, 'TrackDuration')) || null
+  // Other apps cast stations as plain web addresses.
+  const isWebStream = durationSec === null && /^https?:/.test(uri)
+  const source = onStation || isWebStream ? 'radio' : sourceOf(uri)
   const tags = readTags(textOf(reply, 'TrackMetaData'))
   const song = source === 'radio' ? readRadioSong(tags, uri) : tags
   return {
@@ -43,8 +47,7 @@ export function readPositionInfo(reply: XmlElement, onStation = false): Track {
     album: song.album,
     artUrl: tags.artUrl,
     trackNumber: count(textOf(reply, 'Track')),
-    // Zero means unknown.
-    durationSec: seconds(textOf(reply, 'TrackDuration')) || null,
+    durationSec,
     positionSec: seconds(textOf(reply, 'RelTime')),
   }
 }
@@ -85,7 +88,7 @@ export function combineNowPlaying(
 }
 
 function sourceFrom(media: Media, track: Track): SourceKind {
-  if (track.source === 'group-member') return track.source
+  if (['group-member', 'radio'].includes(track.source)) return track.source
   if (media.source === 'queue' && media.tracks === 0) return 'none'
   return media.source
 }

@@ -27,6 +27,8 @@ export type Operation = [
 
 const VISIBLE = 0
 const GONE = 8
+/** Far more than a line shows. Android refuses an update that is too large. */
+const MAX_TEXT = 500
 
 const TINT_SETTERS: Partial<Record<Part['kind'], string>> = {
   drawing: 'setImageTintList',
@@ -68,7 +70,8 @@ function addOperations(
   if (visible !== undefined)
     list.push([view, 'int', 'setVisibility', visible ? VISIBLE : GONE])
   if (alpha !== undefined) list.push([view, 'float', 'setAlpha', alpha])
-  if (text !== undefined) list.push([view, 'text', 'setText', text])
+  if (text !== undefined)
+    list.push([view, 'text', 'setText', text.slice(0, MAX_TEXT)])
   if (value !== undefined) list.push([view, 'int', 'setProgress', value])
   if (glyph)
     list.push([view, 'drawable', 'setImageResource', resourceName(glyph)])
@@ -97,7 +100,7 @@ function addOperations(
     ])
   }
   if (label !== undefined)
-    list.push([view, 'text', 'setContentDescription', label])
+    list.push([view, 'text', 'setContentDescription', label.slice(0, MAX_TEXT)])
   if (selected !== undefined)
     list.push([view, 'text', 'setStateDescription', selected ? 'Selected' : ''])
   if (tap !== undefined)

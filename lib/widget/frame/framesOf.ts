@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal'
-import memoizeOne from 'memoize-one'
+import rememberLast from 'memoize-one'
 import { widgetColours } from '@/lib/appearance/widgetColours'
 import type { WidgetFrames } from '../host'
 import { atRest, type WidgetSnapshot } from '../snapshot'
@@ -13,7 +13,7 @@ import type { Frame } from './types'
 import { volumeParts } from './volumeParts'
 
 /** Most frames keep the last one's look. */
-const coloursFor = memoizeOne(widgetColours)
+const coloursFor = rememberLast(widgetColours)
 
 const LIVE_PARTS = [headerParts, timelineParts]
 const PENDING_PARTS = [mainParts, pinParts]

@@ -2,6 +2,16 @@ import { MAX_PINS } from '@/constants/limits'
 import { button, pictureOf, tapFor, type Scene } from './buttons'
 import type { Frame } from './types'
 
+/** Darkens the art, so that the turning light shows on a pale cover too. */
+const SPINNING_ART_ALPHA = 0.55
+
+export function spinningPatch(id: string): Frame {
+  return {
+    [`${id}_spin`]: { visible: true },
+    [`${id}_art`]: { alpha: SPINNING_ART_ALPHA },
+  }
+}
+
 export function pinParts(scene: Scene): Frame {
   const { pins, pinStart, room } = scene
   const { controls, plates, disc } = scene.colours
@@ -28,7 +38,10 @@ export function pinParts(scene: Scene): Frame {
     }
     frame[`${id}_disc`] = { plate: disc.vinyl }
     frame[`${id}_grooves`] = { tint: disc.grooves }
-    frame[`${id}_art`] = pictureOf(scene, pin?.artUrl)
+    frame[`${id}_art`] = {
+      ...pictureOf(scene, pin?.artUrl),
+      alpha: phase === 'spinning' ? SPINNING_ART_ALPHA : 1,
+    }
     frame[`${id}_spin`] = { visible: phase === 'spinning', tint: disc.sheen }
     frame[`${id}_rim`] = { tint: disc.grooves }
     frame[`${id}_hole`] = { plate: disc.vinyl }

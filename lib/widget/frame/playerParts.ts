@@ -27,7 +27,7 @@ export function headerParts(scene: Scene): Frame {
     room_plate: { plate: plates.chip },
     room_icon: ink,
     room_text: { ...ink, text: chipText(scene) },
-    room_chevron: { ...ink, alpha: room ? 1 : scene.colours.dimmed },
+    room_chevron: { ...ink, visible: room !== null },
     art: { label: 'Open Tunesill', tap: OPEN_HOME },
     equalizer_plate: { visible: room !== null, plate: accent.plate },
     equalizer: { visible: isMoving, tint: accent.main },

@@ -3,6 +3,7 @@ import { transportChange, volumeChange } from '@/lib/control/commands/changes'
 import type { RoomCommand } from '@/lib/control/Controller'
 import type { WidgetFrames } from '../host'
 import type { Scene } from './buttons'
+import { spinningPatch } from './pinParts'
 import { playParts, STILL_EQUALIZER } from './playerParts'
 import type { Frame } from './types'
 import { levelPatch, muteParts } from './volumeParts'
@@ -55,7 +56,7 @@ function patchFor(scene: Scene, id: string, command: RoomCommand): Frame {
         [`${id}_plate`]: { plate: colours.controls.track },
       }
     case 'startPin':
-      return { [`${id}_spin`]: { visible: true } }
+      return spinningPatch(id)
     case 'setMute':
       return muteParts(scene, command.muted)
     default:

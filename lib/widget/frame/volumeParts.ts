@@ -14,6 +14,7 @@ export function volumeParts(scene: Scene): Frame {
   const isFixed = playback?.volumeFixed === true
   const hasPresets = !isFixed && volumeConfig.mode === 'PRESETS'
   const hasSlider = !isFixed && volumeConfig.mode === 'SLIDER'
+  const alpha = takesCommands(scene) ? 1 : colours.dimmed
   const step = (id: string, label: string, by: number): Frame => {
     const tap = tapFor(scene, hasSlider && { type: 'stepVolume', by })
     return roundButton(scene, id, plates.pill, button(scene, label, tap))
@@ -23,12 +24,12 @@ export function volumeParts(scene: Scene): Frame {
     ...muteParts(scene, playback?.muted === true),
     presets: { visible: hasPresets },
     slider: { visible: hasSlider },
-    fixed: { visible: isFixed },
+    fixed: { visible: isFixed, alpha },
     fixed_plate: { plate: plates.pill },
     fixed_text: { text: MESSAGES.volumeFixed, tint: controls.main },
     ...step('quieter', 'Volume down', -STEP),
     ...step('louder', 'Volume up', STEP),
-    bars: { alpha: takesCommands(scene) ? 1 : colours.dimmed },
+    bars: { alpha },
     bars_plate: { plate: plates.text },
     level: { text: `${playback?.volume ?? ''}`, tint: controls.main },
     ...presetFaces(scene, audibleLevel(scene)),

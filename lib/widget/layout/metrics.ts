@@ -28,7 +28,7 @@ export const METRICS: Record<Density, Metrics> = {
     rows: { header: 35, main: 46, timeline: 20, volume: 37, pins: 66 },
     lines: 1,
     chip: 24,
-    title: 14,
+    title: 15,
     subtitle: 13,
     play: 38,
     skip: 32,

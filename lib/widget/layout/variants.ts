@@ -24,7 +24,7 @@ export interface Variant {
 export function variantsOf(size: WidgetSize): [Variant, Variant, Variant] {
   const minHeight = Math.round(WIDGET_SIZES[size].height * 0.87)
   return [
-    { size, density: 'regular', minWidth: 320, minHeight },
+    { size, density: 'regular', minWidth: 300, minHeight },
     { size, density: 'narrow', minWidth: 0, minHeight },
     { size, density: 'compact', minWidth: 0, minHeight: 0 },
   ]
