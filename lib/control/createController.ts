@@ -13,6 +13,8 @@ import { createPreferences } from './preferences'
 import { reconciling, selecting } from './selection'
 import { SpeakerControl } from './SpeakerControl'
 
+const MIN_TIMER_MS = 250
+
 export function createController(ports: ControlPorts): Controller {
   const store = createAppStore()
   const work = new Work()
@@ -77,7 +79,9 @@ export function createController(ports: ControlPorts): Controller {
     clearTimeout(pollTimer)
     const { nextPollAt } = store.getState()
     if (appIsOpen && nextPollAt !== null) {
-      pollTimer = setTimeout(pollIfDue, Math.max(0, nextPollAt - Date.now()))
+      const waitMs = Math.max(MIN_TIMER_MS, nextPollAt - Date.now())
+      // Set again even if no poll was due, as after the clock is put back.
+      pollTimer = setTimeout(() => pollIfDue().then(setPollTimer), waitMs)
     }
   }
   store.subscribe((state, before) => {

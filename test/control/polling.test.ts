@@ -92,3 +92,13 @@ test('the open app polls by itself, and not twice beside a widget', async () => 
   await pass(30_000)
   expect(sent('GetPositionInfo')).toHaveLength(7)
 })
+
+test('the open app keeps polling after the clock is put back', async () => {
+  const { phone, sent } = await settledHome()
+  phone.screenIsOn = false
+  phone.controller.setAppOpen(true)
+  await pass(1000)
+  vi.setSystemTime(Date.now() - 5000)
+  await pass(25_000)
+  expect(sent('GetPositionInfo')).toHaveLength(3)
+})

@@ -6,7 +6,7 @@ import { HOME_WIFI, NO_WIFI } from '@/dev/ports/SwitchableWifi'
 import { pass, settledHome } from '../support/home'
 import { RouteReferee } from '../support/RouteReferee'
 
-const SEQUENCES = Number(process.env.SEQUENCES ?? 60)
+const SEQUENCES = Number(process.env.SEQUENCES ?? 100)
 const SEED = Number(process.env.SEED ?? 2027)
 
 const TAPS = [
