@@ -25,7 +25,7 @@ export function boxStyle({ width, height, weight, radius }: Box): ViewStyle {
   }
 }
 
-export function paddingStyle({ padding }: Box): ViewStyle {
+function paddingStyle({ padding }: Box): ViewStyle {
   return {
     paddingTop: padding?.top,
     paddingRight: padding?.right,
