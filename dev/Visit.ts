@@ -17,7 +17,7 @@ import { servePage } from './relay/servePage'
 
 export const PHONE = { width: 390, height: 844 }
 export const SMALL_PHONE = { width: 360, height: 640 }
-export const DESKTOP = { width: 1280, height: 900 }
+const DESKTOP = { width: 1280, height: 900 }
 
 export interface VisitOptions extends BrowserContextOptions {
   furnish?(house: House, lan: Lan): unknown

@@ -13,7 +13,7 @@ interface IconStyle {
 
 const ICONS: Record<string, IconStyle> = {
   'assets/icon.png': { pixels: 1024, share: 0.6, ground: true },
-  'dev/page/favicon.png': { pixels: 64, share: 0.8, ground: true },
+  'dev/public/favicon.ico': { pixels: 64, share: 0.8, ground: true },
   'assets/icon-foreground.png': { pixels: 1024, share: 0.4 },
   'assets/icon-monochrome.png': { pixels: 1024, share: 0.4, monochrome: true },
   'fastlane/metadata/android/en-US/images/icon.png': {

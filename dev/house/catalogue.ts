@@ -96,7 +96,7 @@ export const STATIONS = {
   },
 } satisfies Record<string, Station>
 
-export function savedStation({ uri, name, cover }: Station): Saved {
+function savedStation({ uri, name, cover }: Station): Saved {
   const description = 'Radio station'
   return { kind: 'station', title: name, description, uri, cover, tracks: [] }
 }

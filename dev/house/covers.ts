@@ -12,7 +12,7 @@ const cycle = (colours: string[], index: number): string | undefined =>
 
 /** Each is drawn on a canvas of 100 by 100. */
 const COVERS = {
-  dusk: `<linearGradient id="sky" x2="0" y2="1"><stop stop-color="#2A1258"/><stop offset=".34" stop-color="#D6357F"/><stop offset=".66" stop-color="#FFA552"/></linearGradient>${ground('url(#sky)')}<circle cx="72" cy="44" r="15" fill="#FFF0B8"/><path d="M0 62 18 42l14 14 16-12 22 20 16-12 14 9v39H0z" fill="#5B1F66"/><path d="M0 80 24 62l22 15 20-11 34 17v17H0z" fill="#23103F"/>`,
+  dusk: `<linearGradient id="sky" x2="0" y2="1"><stop stop-color="#2A1258"/><stop offset=".34" stop-color="#D6357F"/><stop offset=".66" stop-color="#FFA552"/></linearGradient>${ground('url(#sky)')}<circle cx="83" cy="29" r="12" fill="#FFF0B8"/><path d="M0 62 18 42l14 14 16-12 22 20 16-12 14 9v39H0z" fill="#5B1F66"/><path d="M0 80 24 62l22 15 20-11 34 17v17H0z" fill="#23103F"/>`,
   ripples:
     ground('#0B3C49') +
     repeat(11, (i) => {

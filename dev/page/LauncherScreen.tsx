@@ -91,7 +91,7 @@ export default function LauncherScreen({
           </Springy>
         </View>
         {children && (
-          <View className="gap-3" style={{ width }}>
+          <View testID="switches" className="gap-3" style={{ width }}>
             {children}
           </View>
         )}

@@ -50,9 +50,7 @@ export default function Switches({
       </Panel>
       {outlets.length > 0 && (
         <Panel title="The demo house">
-          <Words kind="detail">
-            Unplug a room to see how the widget copes.
-          </Words>
+          <Words kind="detail">Tap a room to unplug it.</Words>
           <View className="flex-row flex-wrap gap-2">
             {outlets.map(({ roomName, isPluggedIn }) => (
               <Springy
