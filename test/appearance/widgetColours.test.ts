@@ -19,7 +19,7 @@ const CHOICES = Object.keys(BACKGROUNDS).flatMap((background) =>
 const frameFor = (appearance) => framesOf({ ...PLAYING, appearance }, 0).frame
 
 test.each([0, 59, 60, 100])(
-  'all 1,100 choices hold at %i %%',
+  'all 1,100 choices hold at transparency %i',
   (transparency) => {
     expect(CHOICES).toHaveLength(1100)
     for (const choice of CHOICES) {

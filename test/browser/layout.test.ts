@@ -90,7 +90,7 @@ test.each(['100%', '200%'])(
 )
 
 test.each(['Presets', 'Slider'])(
-  'widgets with %s keep every control from 280 to 480 dp, and 25 %% shorter',
+  'widgets with %s keep every control from 280 to 480 dp, and a quarter shorter',
   async (mode) => {
     const visit = await setUpApp({ pins: FIVE_PINS, viewport: SMALL_PHONE })
     await visit.goTo('Home')

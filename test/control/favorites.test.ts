@@ -170,6 +170,19 @@ describe('starting', () => {
     },
   )
 
+  test('keeps its background task open while a Play is still on the wire', async () => {
+    const { phone, lan, room } = await settledHome({ pins: ['Morning Radio'] })
+    lan.faults.push({ action: 'Play', lagMs: 6000 })
+    void phone.tap('Play Morning Radio')
+    await pass(60)
+    room.address = lan.takeAddress()
+    const endedAt = phone.tap('Pause').then(() => Date.now())
+    const pausedAt = Date.now()
+    await pass(12_000)
+    expect((await endedAt) - pausedAt).toBeGreaterThan(6000)
+    expect(room.deck.now().state).toBe('STOPPED')
+  })
+
   test('gives up after 30 s without calling the room offline', async () => {
     const { phone, lan } = await settledHome({ pins: ['Dinner Jazz'] })
     lan.faults.push({ action: 'AddURIToQueue', lagMs: Infinity })

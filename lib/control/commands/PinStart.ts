@@ -52,7 +52,9 @@ export class PinStart {
 
   private async start(): Promise<void> {
     try {
-      await whileAnswering(this.cueAndPlay(), () => this.checkOnSpeaker())
+      // Tracked by itself, since a step on the wire can outlast a failed check.
+      const steps = this.link.context.work.track(this.cueAndPlay())
+      await whileAnswering(steps, () => this.checkOnSpeaker())
       this.releaseTurn?.()
       await this.untilPlaying()
       this.cancel()
