@@ -14,13 +14,7 @@ const noInterface = {
 }
 
 module.exports = defineConfig([
-  globalIgnores([
-    '**/dist',
-    '**/.expo',
-    '.cache',
-    'android',
-    '**/uniwind-types.d.ts',
-  ]),
+  globalIgnores(['**/dist', '**/.expo', 'android', '**/uniwind-types.d.ts']),
   expo,
   prettier,
   {

@@ -17,13 +17,8 @@ export default function Page({
       className="w-full max-w-[560px] flex-1 self-center"
       style={{ paddingTop: top }}
     >
-      <View className="min-h-16 flex-row items-center pl-5 pr-2.5 pt-1">
-        <Words
-          kind="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
-          className="flex-1"
-        >
+      <View className="min-h-16 justify-center px-5 pt-1">
+        <Words kind="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {title}
         </Words>
       </View>

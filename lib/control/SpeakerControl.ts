@@ -65,7 +65,10 @@ export class SpeakerControl {
       if (state.selectedRoomId !== before.selectedRoomId) {
         void this.poller.followSelection()
       }
-      if (state.regrouping !== before.regrouping) this.roomWatch.checkAll()
+      const roomsMayDiffer =
+        state.regrouping !== before.regrouping ||
+        state.presence !== before.presence
+      if (roomsMayDiffer) this.roomWatch.checkAll()
       // At each poll too, since the system may have deleted a file.
       const artMayDiffer =
         state.liveUntil !== before.liveUntil || state.pins !== before.pins

@@ -106,6 +106,8 @@ export function createController(ports: ControlPorts): Controller {
       if (!open) return
       speakers.poller.searchIfSilent()
       void wake().then(setPollTimer)
+      // The widget's chip opens the Room Picker a moment before the app counts as open.
+      speakers.roomWatch.checkAll()
     },
     discovery: {
       search: () => caughtUp(() => speakers.discoverer.search()),

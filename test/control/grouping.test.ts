@@ -69,8 +69,8 @@ test('one dead room does not delay the status of the others', async () => {
   const { phone, house } = await settledHome()
   const status = (name) => phone.state.roomStatus[house.room(name).id]
   house.room('Bedroom').power = 'unplugged'
-  phone.controller.setAppOpen(true)
   phone.controller.rooms.watch()
+  phone.controller.setAppOpen(true)
   await pass(50)
   expect(status('Study').nowPlaying).toMatchObject({
     title: 'Undertow',
