@@ -35,8 +35,7 @@ export function connectWidget(
       case 'wake':
         // A widget that was just placed may have no frame yet.
         feed.invalidate()
-        await controller.wake()
-        return publishSoon()
+        return controller.wake()
       case 'stopLiveUpdates':
         await controller.ready
         return controller.settings.setLiveUpdates(false)
@@ -45,6 +44,8 @@ export function connectWidget(
 
   return async (event) => {
     await act(event)
+    // A new process may know something that no change has announced, such as being away.
+    publishSoon()
     // Timers stop when the background task ends, so it stays open for all that the event began.
     await controller.idle()
   }

@@ -162,6 +162,16 @@ describe('networks', () => {
     expect(phone.widget.equalizer.visible).toBe(true)
   })
 
+  test('a tap that starts the app away from home says so', async () => {
+    const { phone } = await settledHome()
+    phone.kill()
+    phone.wifi.join(NO_WIFI)
+    phone.launch()
+    void phone.tap('Pause')
+    await pass(100)
+    expect(phone.widget.subtitle.text).toBe('Not on home Wi-Fi')
+  })
+
   test('a friend’s speaker at the same address is neither shown nor commanded', async () => {
     const { phone, lan, room, commands } = await settledHome()
     await phone.wifi.askToReadName()
