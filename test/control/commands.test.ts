@@ -127,6 +127,16 @@ describe('volume', () => {
     expect(room.volume).toBe(25)
   })
 
+  test('rises by at most 20 even when the reply to a bar is lost', async () => {
+    const { phone, lan, room } = await settledHome()
+    phone.controller.settings.setVolumeMode('SLIDER')
+    await pass(0)
+    lan.faults.push({ action: 'SetVolume', wire: 'hangUpAfter', times: 1 })
+    void phone.tap('Volume 100')
+    await pass(1000)
+    expect(room.volume).toBe(45)
+  })
+
   test('steps down from a level that was just changed by hand', async () => {
     const { phone, room } = await settledHome()
     phone.controller.settings.setVolumeMode('SLIDER')

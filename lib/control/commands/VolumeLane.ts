@@ -58,10 +58,11 @@ export class VolumeLane {
     } catch (error) {
       if (isOutOfReach(error)) throw error
       await this.link.read()
+      // A lost request may have run, and a step or a bar would then raise the level twice.
       const isWorthRepeating =
         failureKind(error) === 'fault'
           ? !equal(target, await this.target())
-          : stepsIn(batch) === null
+          : batch.some(({ action }) => action.type === 'setVolume')
       if (!isWorthRepeating) throw error
       await this.deliver(batch)
     }
