@@ -30,9 +30,12 @@ export function groupOf(household: Household | null, room: Room): Room[] {
 }
 
 /** "Kitchen", or "Kitchen + 2" for a group. */
+export function withOthers(name: string, others: number): string {
+  return others > 0 ? `${name} + ${others}` : name
+}
+
 export function groupLabel(household: Household | null, room: Room): string {
-  const others = groupOf(household, room).length - 1
-  return others > 0 ? `${room.name} + ${others}` : room.name
+  return withOthers(room.name, groupOf(household, room).length - 1)
 }
 
 /** "Kitchen + Living Room", with the coordinator first. */

@@ -34,8 +34,8 @@ export class TransportLane {
   constructor(private readonly link: RoomLink) {}
 
   async press(action: TransportAction): Promise<void> {
-    const change = transportChange(action, Date.now())
     const tappedAt = Date.now()
+    const change = transportChange(action, tappedAt)
     const outages = this.outages
     this.lastAction = action
     if (action === 'pause') this.start?.cancel()

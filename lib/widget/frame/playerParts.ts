@@ -1,5 +1,6 @@
 import { stopsInstead } from '@/lib/control/commands/changes'
 import { isActive } from '@/lib/control/progress'
+import { withOthers } from '@/lib/stores/selectors'
 import { isCutOff } from '../snapshot'
 import { button, roundButton, tapFor, type Scene } from './buttons'
 import type { Frame, Tap } from './types'
@@ -19,10 +20,12 @@ export function headerParts(scene: Scene): Frame {
   const ink = { tint: controls.main }
   const isMoving = live && playback?.transport === 'PLAYING'
   const isStale = presence === 'away' || (playback !== null && !live)
-  const others = room?.others ? ` + ${room.others}` : ''
   return {
     room: room
-      ? { label: `Room: ${room.name}${others}`, tap: { open: 'rooms' } }
+      ? {
+          label: `Room: ${withOthers(room.name, room.others)}`,
+          tap: { open: 'rooms' },
+        }
       : { label: 'Tunesill', tap: OPEN_HOME },
     room_plate: { plate: plates.chip },
     room_icon: ink,

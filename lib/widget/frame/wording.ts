@@ -1,5 +1,6 @@
 import { MESSAGES, notAnswering, roomGone } from '@/constants/messages'
 import { describeNowPlaying } from '@/lib/speakers/describeNowPlaying'
+import { withOthers } from '@/lib/stores/selectors'
 import type { WidgetSnapshot } from '../snapshot'
 
 export interface Wording {
@@ -24,7 +25,7 @@ export function chipText({ room }: WidgetSnapshot): string {
     .trimEnd()
   const name =
     letters.length > GROUPED_NAME_LENGTH ? `${shortened}…` : room.name
-  return `${name} + ${room.others}`
+  return withOthers(name, room.others)
 }
 
 export function wordingOf(snapshot: WidgetSnapshot): Wording {
