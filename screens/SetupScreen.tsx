@@ -28,10 +28,10 @@ export default function SetupScreen(): ReactNode {
   return (
     <View
       className="w-full max-w-[560px] flex-1 self-center"
-      style={{ paddingTop: top, paddingBottom: bottom }}
+      style={{ paddingTop: top + 16, paddingBottom: bottom }}
     >
       <Scroller>
-        <View className="items-center gap-1 px-4 pb-4 pt-10">
+        <View className="items-center gap-1 px-4 pb-4 pt-6">
           <BrandMark size={64} />
           <Words kind="title" className="mt-2">
             Tunesill
